@@ -43,10 +43,12 @@ const config: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: PRIMARY_COLOR,
     },
+    // Expo's template, expo-file-system and expo-application add these for unused features.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
   },
   plugins: [
@@ -58,8 +60,11 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BACKGROUND_COLOR },
     ],
+    ['expo-status-bar', { style: 'light' }],
     // The iOS 27 SDK requires the scene life cycle, which is the default from Expo SDK 58.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/withAndroidPrivacy',
+    // Must precede @bacons/apple-targets, which copies the app group to the widget.
     ['./plugins/withAppGroup', APP_GROUP_IDENTIFIER],
     '@bacons/apple-targets',
   ],
