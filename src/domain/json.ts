@@ -6,3 +6,7 @@ export function parseJson(text: string): unknown {
     return undefined;
   }
 }
+
+export function countUtf8Bytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}

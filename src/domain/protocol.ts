@@ -76,3 +76,10 @@ export function getScore(levels: LevelTable, totalShuttles: number): Score {
 export function isValidScore(levels: LevelTable, { level, shuttle }: Score): boolean {
   return shuttle >= 1 && shuttle <= (levels[level - 1]?.shuttles ?? 0);
 }
+
+/** Returns the total at the same shuttle of another level, or at that level's last shuttle. */
+export function moveToLevel(levels: LevelTable, totalShuttles: number, level: number): number {
+  const { shuttle } = getScore(levels, totalShuttles);
+  const { shuttles } = getLevel(levels, level);
+  return getTotalShuttles(levels, { level, shuttle: Math.min(shuttle, shuttles) });
+}

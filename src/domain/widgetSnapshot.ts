@@ -1,4 +1,4 @@
-import { roundToTenth } from './numbers';
+import { getVo2maxChange } from './history';
 import type { TestResult } from './result';
 
 export interface WidgetSnapshot {
@@ -12,6 +12,6 @@ export function createWidgetSnapshot(resultsNewestFirst: readonly TestResult[]):
   return {
     latestVo2: latest?.vo2max ?? null,
     latestDate: latest?.startedAt ?? null,
-    deltaVo2: latest && previous ? roundToTenth(latest.vo2max - previous.vo2max) : null,
+    deltaVo2: latest && previous ? getVo2maxChange(latest, previous) : null,
   };
 }

@@ -1,0 +1,34 @@
+import { format } from 'date-fns/format';
+import { unparse } from 'papaparse';
+
+import { formatTenths, PROTOCOL_NAMES } from './format';
+import type { TestResult } from './result';
+
+/** Without it, Excel decodes UTF-8 in a legacy code page. */
+const BYTE_ORDER_MARK = '\uFEFF';
+/** Unlike Papa Parse's default, this also matches multi-line text and leading white space. */
+const FORMULA_PATTERN = /^\s*[=+\-@]/;
+
+/** Level and shuttle are separate, because a spreadsheet reads 9-4 as a date. */
+const COLUMNS: Record<string, (result: TestResult) => string | number | null> = {
+  Date: (result) => format(result.startedAt, 'yyyy-MM-dd'),
+  Time: (result) => format(result.startedAt, 'HH:mm'),
+  'Test speeds': (result) => PROTOCOL_NAMES[result.protocolId],
+  Level: (result) => result.level,
+  Shuttle: (result) => result.shuttle,
+  'Total shuttles': (result) => result.totalShuttles,
+  'Distance (m)': (result) => result.distanceM,
+  'Duration (s)': (result) => Math.floor(result.durationSec),
+  'Speed (km/h)': (result) => formatTenths(result.speedKmh),
+  'Estimated VO2max (ml/kg/min)': (result) => formatTenths(result.vo2max),
+  Age: (result) => result.ageAtTest,
+  Sex: (result) => result.sexAtTest,
+  Device: (result) => result.source,
+  Note: (result) => result.note,
+};
+
+export function serializeCsv(results: readonly TestResult[]): string {
+  const fields = Object.keys(COLUMNS);
+  const data = results.map((result) => Object.values(COLUMNS).map((getCell) => getCell(result)));
+  return `${BYTE_ORDER_MARK}${unparse({ fields, data }, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+}
