@@ -1,0 +1,42 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { StorageKey } from '../../domain/storedState';
+import type { RootState } from '../rootReducer';
+import { isLoadedStatus } from '../slices/storageSlice';
+
+export interface StorageFault {
+  type: 'rejected' | 'newerVersion' | 'corrupt' | 'writeFailed';
+  key: StorageKey;
+}
+
+const KEYS_BY_IMPORTANCE: StorageKey[] = ['results', 'draft', 'profile', 'settings'];
+
+export function selectIsKeyLoaded(state: RootState, key: StorageKey): boolean {
+  return isLoadedStatus(state.storage.readStatuses[key]);
+}
+
+export function selectHasUnreadKey(state: RootState): boolean {
+  return !Object.values(state.storage.readStatuses).every(isLoadedStatus);
+}
+
+export function selectHasFirstReadSettled(state: RootState): boolean {
+  return state.storage.readStatuses.results !== 'pending';
+}
+
+/** An unreadable profile is not a first launch. */
+export function selectNeedsOnboarding(state: RootState): boolean {
+  return selectIsKeyLoaded(state, 'profile') && state.profile.updatedAt === null;
+}
+
+/** Selects the fault that matters most to the user. */
+export const selectStorageFault = createSelector(
+  [(state: RootState) => state.storage],
+  ({ readStatuses, failedWriteKeys }): StorageFault | null => {
+    for (const key of KEYS_BY_IMPORTANCE) {
+      const status = readStatuses[key];
+      if (failedWriteKeys.includes(key)) return { type: 'writeFailed', key };
+      if (status !== 'valid' && status !== 'pending') return { type: status, key };
+    }
+    return null;
+  },
+);
