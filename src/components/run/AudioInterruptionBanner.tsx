@@ -1,0 +1,11 @@
+import { Banner } from '../Banner';
+
+export function AudioInterruptionBanner() {
+  return (
+    <Banner
+      icon="volume-mute"
+      title="Sound isn't playing"
+      message="Keep the screen on and turn on each vibration."
+    />
+  );
+}
