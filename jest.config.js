@@ -26,7 +26,7 @@ function createPlatformProject(platform) {
     testEnvironment: '@shopify/react-native-skia/jestEnv.js',
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
-    setupFilesAfterEnv: ['@shopify/react-native-skia/jestSetup.js', '<rootDir>/test/setup.ts'],
+    setupFilesAfterEnv: ['@shopify/react-native-skia/jestSetup.js', '<rootDir>/test/support/setup.ts'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `/node_modules/(?!(${ESM_PACKAGE_PREFIXES.join('|')}))`,

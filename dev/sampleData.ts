@@ -2,7 +2,7 @@ import { set } from 'date-fns/set';
 import { subDays } from 'date-fns/subDays';
 
 import type { TestResult } from '../src/domain/result';
-import { buildResult } from '../test/builders';
+import { buildResult } from '../test/support/builders';
 
 export function createSampleResult(daysAgo: number, fields: Partial<TestResult> = {}): TestResult {
   const startDate = set(subDays(new Date(), daysAgo), { hours: 7, minutes: 35 });

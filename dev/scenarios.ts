@@ -8,7 +8,7 @@ import type { Draft } from '../src/domain/draft';
 import type { Target } from '../src/domain/target';
 import type { Services } from '../src/services';
 import type { WatchStatus } from '../src/services/watchLink';
-import { buildStoredState, type StoredStateOptions } from '../test/builders';
+import { buildStoredState, type StoredStateOptions } from '../test/support/builders';
 import { encodeStoredState, FakeStorage } from '../test/fakes/FakeStorage';
 import { FakeWatchLink } from '../test/fakes/FakeWatchLink';
 

@@ -2,7 +2,7 @@ import { useAppDispatch, useAppSelector } from './useAppStore';
 import { useShowToast } from './useShowToast';
 import type { StorageKey } from '../domain/storedState';
 import { selectStorageFault } from '../store/selectors/storageSelectors';
-import { corruptionAcknowledged } from '../store/slices/storageSlice';
+import { corruptionAcknowledged } from '../store/slices/readStatusesSlice';
 import { retryStorage } from '../store/thunks/dataThunks';
 
 /** Returns the props of `StorageFaultBanner`. */

@@ -5,7 +5,7 @@ import { useShowToast } from './useShowToast';
 
 export function useWriteFailureToast(): void {
   const showToast = useShowToast();
-  const failedWriteKeys = useAppSelector((state) => state.storage.failedWriteKeys);
+  const failedWriteKeys = useAppSelector((state) => state.failedWriteKeys);
   const isRunning = useAppSelector((state) => state.run?.status === 'running');
 
   const reportFailure = useEffectEvent(() => {

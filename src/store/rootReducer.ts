@@ -5,16 +5,18 @@ import { profileSlice } from './slices/profileSlice';
 import { resultsSlice } from './slices/resultsSlice';
 import { runSlice } from './slices/runSlice';
 import { settingsSlice } from './slices/settingsSlice';
-import { storageSlice } from './slices/storageSlice';
+import { readStatusesSlice } from './slices/readStatusesSlice';
+import { failedWriteKeysSlice } from './slices/failedWriteKeysSlice';
 import { watchSlice } from './slices/watchSlice';
 
 export const rootReducer = combineSlices(
   draftSlice,
+  failedWriteKeysSlice,
   profileSlice,
+  readStatusesSlice,
   resultsSlice,
   runSlice,
   settingsSlice,
-  storageSlice,
   watchSlice,
 );
 

@@ -10,7 +10,7 @@ import type { WidgetSnapshot } from '../../src/domain/widgetSnapshot';
 import type { AppVisibility } from '../../src/services/appState';
 import type { ExportFile, PickedFile } from '../../src/services/fileSharing';
 import type { HapticPattern } from '../../src/services/haptics';
-import { createSequentialUuid } from '../builders';
+import { createSequentialUuid } from '../support/builders';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 

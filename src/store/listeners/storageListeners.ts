@@ -9,9 +9,9 @@ export function addStorageListeners(startListening: StartListening): void {
   startListening({
     predicate: (_action, state, previousState) =>
       STORAGE_KEYS.some((key) => state[key] !== previousState[key]) ||
-      state.storage.readStatuses !== previousState.storage.readStatuses ||
+      state.readStatuses !== previousState.readStatuses ||
       // A retry has succeeded, so a saved draft may now be redundant.
-      state.storage.failedWriteKeys.length < previousState.storage.failedWriteKeys.length,
+      state.failedWriteKeys.length < previousState.failedWriteKeys.length,
     async effect(_action, { dispatch, getState, extra }) {
       const { draft, results } = getState();
       const savedIds = draft.drafts

@@ -54,9 +54,9 @@ function receiveWatchMessage(json: string): AppThunk<Promise<void>> {
 export function addWatchListeners(startListening: StartListening): void {
   // The link holds messages until this subscription, when the deleted ids are known.
   startListening({
-    predicate: (_action, state) => selectIsKeyLoaded(state, 'results'),
-    effect(_action, { dispatch, unsubscribe, extra }) {
-      unsubscribe();
+    predicate: (_action, state, previousState) =>
+      selectIsKeyLoaded(state, 'results') && !selectIsKeyLoaded(previousState, 'results'),
+    effect(_action, { dispatch, extra }) {
       const { logger, watchLink } = extra.services;
       watchLink.onMessage((json) =>
         runIsolated(logger, 'receiveWatchMessage', () => dispatch(receiveWatchMessage(json))),

@@ -7,9 +7,12 @@ import { STORAGE_KEYS, type StorageKey, type StoredState } from '../../domain/st
 import type { Services } from '../../services';
 import type { RootState } from '../rootReducer';
 import { selectIsKeyLoaded } from '../selectors/storageSelectors';
-import { writesSettled } from '../slices/storageSlice';
+import { writesSettled } from '../slices/failedWriteKeysSlice';
+import { isLoadedStatus } from '../slices/readStatusesSlice';
 
 const PERSIST_KEY = 'root';
+
+type StagedState = StoredState & Pick<RootState, 'readStatuses'>;
 
 /**
  * Connects redux-persist to one `StorageEntry` for each key. Given AsyncStorage directly, it would
@@ -31,7 +34,8 @@ export class Persistence {
   wrapReducer(reducer: Reducer<RootState>) {
     const config = {
       key: PERSIST_KEY,
-      whitelist: [...STORAGE_KEYS],
+      // readStatuses is not stored: it tells setItem which keys are writable.
+      whitelist: [...STORAGE_KEYS, 'readStatuses'],
       // The default treats a read that takes over 5 s as empty storage.
       timeout: 0,
       serialize: false,
@@ -39,7 +43,7 @@ export class Persistence {
       stateReconciler: mergeStoredState,
       storage: {
         getItem: () => this.readEntries(),
-        setItem: (_key: string, state: StoredState) => this.stageAndWriteEntries(state),
+        setItem: (_key: string, state: StagedState) => this.stageAndWriteEntries(state),
         removeItem: () => Promise.reject(new Error('purge is unsupported; use deleteAllData')),
       },
     };
@@ -89,10 +93,9 @@ export class Persistence {
     return { profile, settings, results, draft };
   }
 
-  private stageAndWriteEntries(state: StoredState): Promise<StorageKey[]> {
-    const { store } = this.getConnection();
+  private stageAndWriteEntries(state: StagedState): Promise<StorageKey[]> {
     for (const entry of Object.values(this.entries)) {
-      if (selectIsKeyLoaded(store.getState(), entry.key)) entry.stageValue(state);
+      if (isLoadedStatus(state.readStatuses[entry.key])) entry.stageValue(state);
     }
     return this.writeEntries();
   }

@@ -7,7 +7,7 @@ import {
   type StoredState,
 } from '../../domain/storedState';
 import type { Services } from '../../services';
-import type { ReadStatus } from '../slices/storageSlice';
+import type { ReadStatus } from '../slices/readStatusesSlice';
 
 export const CORRUPT_COPY_PREFIX = 'corrupt/';
 

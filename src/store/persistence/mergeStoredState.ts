@@ -8,7 +8,7 @@ import {
 } from '../../domain/storedState';
 import type { RootState } from '../rootReducer';
 import { addMissingResults } from '../slices/resultsSlice';
-import { isLoadedStatus } from '../slices/storageSlice';
+import { isLoadedStatus } from '../slices/readStatusesSlice';
 
 export type ReadOutcomes = { [Key in StorageKey]: ReadOutcome<Key> };
 
@@ -45,13 +45,13 @@ function mergeValue<Key extends StorageKey>(
 export function mergeStoredState(outcomes: ReadOutcomes, currentState: RootState): RootState {
   let state = currentState;
   for (const key of STORAGE_KEYS) {
-    if (isLoadedStatus(state.storage.readStatuses[key])) continue;
+    if (isLoadedStatus(state.readStatuses[key])) continue;
     const { status, value } = outcomes[key];
-    const readStatuses = { ...state.storage.readStatuses, [key]: status };
+    const readStatuses = { ...state.readStatuses, [key]: status };
     state = {
       ...state,
       [key]: mergeValue(key, state, value),
-      storage: { ...state.storage, readStatuses },
+      readStatuses,
     };
   }
 

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { StorageKey } from '../../domain/storedState';
 import type { RootState } from '../rootReducer';
-import { isLoadedStatus } from '../slices/storageSlice';
+import { isLoadedStatus } from '../slices/readStatusesSlice';
 
 export interface StorageFault {
   type: 'rejected' | 'newerVersion' | 'corrupt' | 'writeFailed';
@@ -12,15 +12,15 @@ export interface StorageFault {
 const KEYS_BY_IMPORTANCE: StorageKey[] = ['results', 'draft', 'profile', 'settings'];
 
 export function selectIsKeyLoaded(state: RootState, key: StorageKey): boolean {
-  return isLoadedStatus(state.storage.readStatuses[key]);
+  return isLoadedStatus(state.readStatuses[key]);
 }
 
 export function selectHasUnreadKey(state: RootState): boolean {
-  return !Object.values(state.storage.readStatuses).every(isLoadedStatus);
+  return !Object.values(state.readStatuses).every(isLoadedStatus);
 }
 
 export function selectHasFirstReadSettled(state: RootState): boolean {
-  return state.storage.readStatuses.results !== 'pending';
+  return state.readStatuses.results !== 'pending';
 }
 
 /** An unreadable profile is not a first launch. */
@@ -30,8 +30,8 @@ export function selectNeedsOnboarding(state: RootState): boolean {
 
 /** Selects the fault that matters most to the user. */
 export const selectStorageFault = createSelector(
-  [(state: RootState) => state.storage],
-  ({ readStatuses, failedWriteKeys }): StorageFault | null => {
+  [(state: RootState) => state.readStatuses, (state: RootState) => state.failedWriteKeys],
+  (readStatuses, failedWriteKeys): StorageFault | null => {
     for (const key of KEYS_BY_IMPORTANCE) {
       const status = readStatuses[key];
       if (failedWriteKeys.includes(key)) return { type: 'writeFailed', key };

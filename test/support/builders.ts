@@ -1,8 +1,12 @@
-import { getTotalShuttles, LEVEL_TABLES } from '../src/domain/protocol';
-import { createTestResult, type TestResult } from '../src/domain/result';
-import { buildSchedule, getLegEndMs, getTestStages } from '../src/domain/schedule';
-import { DEFAULT_SETTINGS, type Settings } from '../src/domain/settings';
-import { EMPTY_STORED_STATE, indexResultsById, type StoredState } from '../src/domain/storedState';
+import { getTotalShuttles, LEVEL_TABLES } from '../../src/domain/protocol';
+import { createTestResult, type TestResult } from '../../src/domain/result';
+import { buildSchedule, getLegEndMs, getTestStages } from '../../src/domain/schedule';
+import { DEFAULT_SETTINGS, type Settings } from '../../src/domain/settings';
+import {
+  EMPTY_STORED_STATE,
+  indexResultsById,
+  type StoredState,
+} from '../../src/domain/storedState';
 
 let uuidCount = 0;
 
