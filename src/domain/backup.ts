@@ -24,7 +24,7 @@ function rejectBackup(message: string): ParsedBackup {
 function describeUnrecognizedText(text: string): string {
   if (text === '') return 'This file is empty.';
   if (text.startsWith('{') && text.includes(BACKUP_FORMAT)) return INCOMPLETE_MESSAGE;
-  return "This isn't a Turnline backup. Choose the .json file that Save a backup made.";
+  return "This isn't a Turnline backup. Look for a .json file whose name starts with turnline-backup.";
 }
 
 /** Accepts a backup whole or not at all. `message` is written for the user. */

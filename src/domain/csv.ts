@@ -6,8 +6,13 @@ import type { TestResult } from './result';
 
 /** Without it, Excel decodes UTF-8 in a legacy code page. */
 const BYTE_ORDER_MARK = '\uFEFF';
-/** Unlike Papa Parse's default, this also matches multi-line text and leading white space. */
 const FORMULA_PATTERN = /^\s*[=+\-@]/;
+const NUMBER_OR_DATE_PATTERN = /^\s*\d[\d\s.,:/%eE-]*$/;
+
+/** A leading apostrophe stops a spreadsheet from evaluating or converting `text`. */
+function escapeText(text: string): string {
+  return FORMULA_PATTERN.test(text) || NUMBER_OR_DATE_PATTERN.test(text) ? `'${text}` : text;
+}
 
 /** Level and shuttle are separate, because a spreadsheet reads 9-4 as a date. */
 const COLUMNS: Record<string, (result: TestResult) => string | number | null> = {
@@ -24,11 +29,11 @@ const COLUMNS: Record<string, (result: TestResult) => string | number | null> = 
   Age: (result) => result.ageAtTest,
   Sex: (result) => result.sexAtTest,
   Device: (result) => result.source,
-  Note: (result) => result.note,
+  Note: (result) => escapeText(result.note),
 };
 
 export function serializeCsv(results: readonly TestResult[]): string {
   const fields = Object.keys(COLUMNS);
   const data = results.map((result) => Object.values(COLUMNS).map((getCell) => getCell(result)));
-  return `${BYTE_ORDER_MARK}${unparse({ fields, data }, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+  return `${BYTE_ORDER_MARK}${unparse({ fields, data })}\r\n`;
 }
