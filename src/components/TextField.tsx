@@ -12,7 +12,7 @@ import {
   typography,
 } from '../theme';
 
-export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
   value: string;
   variant?: TextVariantName;
@@ -28,7 +28,6 @@ export function TextField({
   accent = 'primary',
   suffix,
   error,
-  onBlur,
   ...inputProps
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
@@ -54,10 +53,7 @@ export function TextField({
           selectionColor={colors[accent]}
           maxFontSizeMultiplier={maxFontScale}
           onFocus={() => setIsFocused(true)}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
+          onBlur={() => setIsFocused(false)}
           style={[
             styles.input,
             inputProps.multiline ? styles.multilineInput : styles.singleLineInput,

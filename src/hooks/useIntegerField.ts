@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { ParsedInput } from '../domain/integerInput';
 
-/** Holds the text as typed. Its error appears only after a blur or a submit. */
+/** Holds the text as typed. Its error appears only when editing ends or the form is submitted. */
 export function useIntegerField<Value extends number | null>(
   initialValue: Value,
   parseInput: (text: string) => ParsedInput<Value>,
@@ -19,7 +19,7 @@ export function useIntegerField<Value extends number | null>(
       value: text,
       error: isErrorVisible ? parsed.error : undefined,
       onChangeText: setText,
-      onBlur: showError,
+      onEndEditing: showError,
     },
   };
 }

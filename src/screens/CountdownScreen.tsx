@@ -48,7 +48,7 @@ export function CountdownScreen() {
     <FixedScreen>
       <LinearGradient
         colors={[colors[`${accent}Tint`], colors.background]}
-        end={{ x: 0.5, y: 0.7 }}
+        locations={[0, 0.7]}
         style={StyleSheet.absoluteFill}
       />
       {run.isAudioInterrupted && <AudioInterruptionBanner />}

@@ -59,7 +59,7 @@ export function DataTransferScreen() {
             icon="download-outline"
             iconColor="secondary"
             title="Restore from a backup"
-            description="Adds missing results and removes nothing"
+            description="Adds only what is missing"
             disabled={transfer.isBusy}
             onPress={transfer.startRestore}
           />

@@ -15,8 +15,8 @@ export function EarlyStopScreen() {
     <Screen
       footer={
         <>
-          <Button label="Save" disabled />
-          <Button label="Back to Home" variant="neutral" onPress={dismissRun} />
+          <Button label="Save" variant="neutral" disabled />
+          <Button label="Back to Home" onPress={dismissRun} />
         </>
       }
     >

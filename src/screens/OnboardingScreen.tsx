@@ -17,7 +17,7 @@ export function OnboardingScreen() {
   const dispatch = useAppDispatch();
   const { formProps, submitForm } = useProfileForm();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
-  const headlineVariant = isCompact ? 'title' : 'figureLarge';
+  const headlineVariant = isCompact ? 'title' : 'headline';
 
   return (
     <Screen

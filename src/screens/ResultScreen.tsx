@@ -3,13 +3,14 @@ import { useState } from 'react';
 
 import { BottomSheet } from '../components/BottomSheet';
 import { Button } from '../components/Button';
+import { ButtonPair } from '../components/ButtonPair';
 import { AchievementBadges } from '../components/result/AchievementBadges';
 import { NoteField } from '../components/result/NoteField';
 import { RecoveryBanner } from '../components/result/RecoveryBanner';
 import { ResultFigures } from '../components/result/ResultFigures';
 import { ScoreAdjuster } from '../components/result/ScoreAdjuster';
 import { ScoreHero } from '../components/result/ScoreHero';
-import { TargetOutcomeCard } from '../components/result/TargetOutcomeCard';
+import { TargetOutcome } from '../components/result/TargetOutcome';
 import { Screen } from '../components/Screen';
 import { formatProtocolScore } from '../domain/format';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
@@ -43,21 +44,21 @@ export function ResultScreen() {
     <Screen
       key={id}
       footer={
-        <>
+        <ButtonPair>
+          <Button label="Discard" variant="neutral" onPress={openDiscardSheet} />
           <Button label="Save" onPress={() => dispatch(resultSaved(result))} />
-          <Button label="Discard" variant="text" onPress={openDiscardSheet} />
-        </>
+        </ButtonPair>
       }
     >
       {isRecovered && <RecoveryBanner draft={draft} />}
       <ScoreHero result={result} target={target}>
         <AchievementBadges result={result} personalBest={personalBest} />
       </ScoreHero>
+      {target && <TargetOutcome target={target} totalShuttles={result.totalShuttles} />}
       <ScoreAdjuster
         draft={draft}
         onChange={(totalShuttles) => dispatch(scoreAdjusted({ id, totalShuttles }))}
       />
-      {target && <TargetOutcomeCard target={target} totalShuttles={result.totalShuttles} />}
       <ResultFigures
         result={result}
         previousResult={previousResult}

@@ -1,5 +1,6 @@
 import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
+import { ButtonPair } from '../components/ButtonPair';
 import { Card } from '../components/Card';
 import { ProtocolPicker } from '../components/ProtocolPicker';
 import { ResultHero } from '../components/result/ResultHero';
@@ -22,17 +23,12 @@ export function TargetScreen() {
     <Screen
       header={<ScreenHeader title="Target" onBack={closeScreen} />}
       footer={
-        <>
-          <Button label="Save target" onPress={form.saveTarget} />
+        <ButtonPair>
           {form.canRemove && (
-            <Button
-              label="Remove target"
-              variant="text"
-              icon="close-circle-outline"
-              onPress={form.removeTarget}
-            />
+            <Button label="Remove" variant="neutral" onPress={form.removeTarget} />
           )}
-        </>
+          <Button label="Save" onPress={form.saveTarget} />
+        </ButtonPair>
       }
     >
       <ResultHero

@@ -41,6 +41,7 @@ export const typography = {
   hero: createDisplayVariant(112, 1),
   display: createDisplayVariant(88, 1),
   figureLarge: createDisplayVariant(52),
+  headline: createDisplayVariant(46),
   title: createDisplayVariant(40),
   heading: createDisplayVariant(32),
   figure: createDisplayVariant(26),

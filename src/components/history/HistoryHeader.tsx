@@ -31,7 +31,7 @@ export function HistoryHeader({ resultsNewestFirst, today, children }: Props) {
   const hint =
     resultsNewestFirst.length < 2
       ? 'Run two tests to see a trend'
-      : 'Fewer than two tests in this period. Try a longer one.';
+      : 'Fewer than two tests in this period';
 
   return (
     <View style={styles.header}>

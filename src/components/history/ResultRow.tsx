@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
   lastCell: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
   divider: { borderTopWidth: 1, borderTopColor: colors.border },
-  score: { minWidth: 58 },
+  score: { minWidth: 62 },
   details: { flex: 1, gap: 2 },
 });

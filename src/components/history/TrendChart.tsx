@@ -13,8 +13,6 @@ import { colors, fontAssets, spacing } from '../../theme';
 /** More markers than this would overlap. */
 const MAX_MARKER_COUNT = 30;
 const Y_KEYS: ['value'] = ['value'];
-const DOMAIN_PADDING = { left: spacing.sm, right: spacing.sm };
-const CHART_PADDING = { top: spacing.sm };
 const AREA_COLORS = [`${colors.primary}59`, `${colors.primary}00`];
 
 interface Props {
@@ -76,8 +74,7 @@ export function TrendChart({ results, metric, selectedIndex, onSelect }: Props) 
       {...chartProps}
       xKey="timeMs"
       yKeys={Y_KEYS}
-      domainPadding={DOMAIN_PADDING}
-      padding={CHART_PADDING}
+      domainPadding={spacing.sm}
       chartPressState={pressState}
     >
       {({ points: { value: points }, chartBounds: { top, bottom } }) => {

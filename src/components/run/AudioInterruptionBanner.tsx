@@ -5,7 +5,7 @@ export function AudioInterruptionBanner() {
     <Banner
       icon="volume-mute"
       title="Sound isn't playing"
-      message="Keep the screen on and turn on each vibration."
+      message="Keep the screen on, and turn when you feel a vibration."
     />
   );
 }
