@@ -1,19 +1,17 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useAppSelector } from './useAppStore';
-import { RUN_STEPS, selectRunStep } from '../store/selectors/runSelectors';
+import { selectRunStep } from '../store/selectors/runSelectors';
 
-/** Opens the screen of the store's run step, in place of the previous step's. */
+/** Opens the first screen of a started or recovered run. `useRunStepScreen` opens the rest. */
 export function useRunStepNavigation(): void {
   const navigation = useNavigation();
   const runStep = useAppSelector(selectRunStep);
+  const isRunOpen = runStep !== null;
 
-  useEffect(() => {
-    if (runStep === null) return;
-    navigation.dispatch(({ routes, index }) => {
-      const isStepOpen = RUN_STEPS.some((step) => step === routes[index]?.name);
-      return isStepOpen ? StackActions.replace(runStep) : StackActions.push(runStep);
-    });
-  }, [navigation, runStep]);
+  const openRunStep = useEffectEvent(() => {
+    if (runStep) navigation.navigate(runStep);
+  });
+  useEffect(() => openRunStep(), [isRunOpen]);
 }

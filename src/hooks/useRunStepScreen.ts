@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
+import { StackActions, useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useAppSelector } from './useAppStore';
@@ -17,13 +17,15 @@ export function useRunStepScreen({ onBack, exitTab }: Options = {}): void {
   const navigation = useNavigation();
   const route = useRoute();
   const runStep = useAppSelector(selectRunStep);
-  usePreventRemove(runStep === route.name, () => onBack?.());
+  const isCurrentStep = runStep === route.name;
+  usePreventRemove(isCurrentStep, () => onBack?.());
 
   const exitScreen = useEffectEvent(() => {
-    if (exitTab) navigation.navigate('Tabs', { screen: exitTab }, { pop: true });
+    if (runStep) navigation.dispatch(StackActions.replace(runStep));
+    else if (exitTab) navigation.navigate('Tabs', { screen: exitTab }, { pop: true });
     else navigation.goBack();
   });
   useEffect(() => {
-    if (runStep === null) exitScreen();
-  }, [runStep]);
+    if (!isCurrentStep) exitScreen();
+  }, [isCurrentStep]);
 }

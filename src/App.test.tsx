@@ -1,0 +1,95 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildResult } from '../test/support/builders';
+import {
+  actAndSettle,
+  getButton,
+  getResultRowLabels,
+  openTab,
+  pressButton,
+  renderApp,
+} from '../test/support/renderApp';
+
+const results = [buildResult()];
+
+describe('a storage fault', () => {
+  it('shows the toast and keeps the result when a write fails', async () => {
+    const app = await renderApp({}, ({ storage }) => storage.failingWriteKeys.add('results'));
+    await app.runTest(20_000);
+    await pressButton('Save');
+
+    const expectedToast = "Your result couldn't be saved. Free up some space and try again.";
+    expect(screen.getByText(expectedToast)).toBeOnTheScreen();
+    expect(getResultRowLabels()).toHaveLength(1);
+  });
+
+  it('shows the toast for a write that fails during launch', async () => {
+    await renderApp({}, ({ storage }) => {
+      storage.entries.set('settings', '{');
+      storage.failingWriteKeys.add('settings');
+    });
+    expect(screen.getByText(/^Your changes couldn't be saved/)).toBeOnTheScreen();
+  });
+
+  it('loads the results on "Try again" after a rejected read', async () => {
+    const app = await renderApp({ results }, ({ storage }) =>
+      storage.failingReadKeys.add('results'),
+    );
+    expect(screen.getByText("Your results couldn't be read")).toBeOnTheScreen();
+
+    app.services.storage.failingReadKeys.clear();
+    await pressButton('Try again');
+    expect(screen.getByText('47.6')).toBeOnTheScreen();
+  });
+
+  it('reports corrupt data until the banner is dismissed', async () => {
+    await renderApp({}, ({ storage }) => storage.entries.set('results', '{'));
+    expect(screen.getByText('Your results had damaged data')).toBeOnTheScreen();
+
+    await pressButton('Dismiss');
+    expect(screen.queryByText('Your results had damaged data')).toBeNull();
+  });
+
+  it('shows the loading screen, not Onboarding, during a slow read', async () => {
+    await renderApp({ results }, ({ storage }) => storage.suspendOperations());
+    await actAndSettle(() => jest.advanceTimersByTime(10_000));
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  });
+});
+
+it('returns to Home from a render error', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  await renderApp({ results }, (services) => Object.assign(services, { appVersion: {} }));
+  await openTab('Settings');
+  await pressButton('Back to Home');
+
+  expect(screen.getByText('47.6')).toBeOnTheScreen();
+  consoleError.mockRestore();
+});
+
+describe('a widget tap', () => {
+  it('opens Home from a screen of another tab', async () => {
+    const app = await renderApp();
+    await openTab('Settings');
+    await pressButton('Export and restore');
+    await actAndSettle(app.services.widget.emitTap);
+    expect(screen.getByText('No results yet')).toBeOnTheScreen();
+  });
+
+  it('does not interrupt a countdown', async () => {
+    const app = await renderApp();
+    await pressButton('Start Bleep Test');
+    await actAndSettle(app.services.widget.emitTap);
+    await app.advanceTime(6000);
+    expect(getButton('Stop')).toBeOnTheScreen();
+  });
+
+  it('does not interrupt an unsaved result', async () => {
+    const app = await renderApp();
+    await app.runTest(20_000);
+    await actAndSettle(app.services.widget.emitTap);
+
+    expect(getButton('Save')).toBeOnTheScreen();
+    expect(screen.queryByText('Discard this result?')).toBeNull();
+  });
+});
