@@ -48,6 +48,17 @@ describe('targets', () => {
     });
   });
 
+  it.each([
+    { target: widget, directory: 'targets/widget' },
+    { target: watch, directory: 'targets/watch' },
+  ])('registers the font files in $directory', ({ target, directory }) => {
+    const expectedFileNames = listFiles(directory, '.ttf').map((fontPath) =>
+      path.basename(fontPath),
+    );
+
+    expect(target.infoPlist.UIAppFonts).toEqual(expectedFileNames);
+  });
+
   it.each(['ios/Turnline/Images.xcassets', 'targets/watch/Assets.xcassets'])(
     'generates an app icon in %s',
     (assetCatalog) => {
@@ -147,14 +158,6 @@ describe('widget', () => {
   it('expands the app group in Info.plist from a build setting', () => {
     expect(widget.infoPlist.AppGroupIdentifier).toBe('$(APP_GROUP_IDENTIFIER)');
     expect(widget.buildSettings.APP_GROUP_IDENTIFIER).toBe(APP_GROUP_IDENTIFIER);
-  });
-
-  it('registers the font files in its directory', () => {
-    const fontPaths = listFiles('targets/widget', '.ttf');
-
-    expect(widget.infoPlist.UIAppFonts).toEqual(
-      fontPaths.map((fontPath) => path.basename(fontPath)),
-    );
   });
 });
 
