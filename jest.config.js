@@ -26,7 +26,10 @@ function createPlatformProject(platform) {
     testEnvironment: '@shopify/react-native-skia/jestEnv.js',
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
-    setupFilesAfterEnv: ['@shopify/react-native-skia/jestSetup.js', '<rootDir>/test/support/setup.ts'],
+    setupFilesAfterEnv: [
+      '@shopify/react-native-skia/jestSetup.js',
+      '<rootDir>/test/support/setup.ts',
+    ],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `/node_modules/(?!(${ESM_PACKAGE_PREFIXES.join('|')}))`,
@@ -43,7 +46,10 @@ module.exports = {
     {
       displayName: 'node',
       testMatch: ['<rootDir>/{src,test,scripts}/**/*.test.ts'],
-      testPathIgnorePatterns: ['<rootDir>/src/services/', '<rootDir>/test/native-config/'],
+      testPathIgnorePatterns: [
+        '<rootDir>/src/services/',
+        '<rootDir>/test/(bundles|native-config)/',
+      ],
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),

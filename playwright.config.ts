@@ -31,7 +31,13 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
-    { name: 'realtime', testDir: 'bench', testMatch: 'realtime.ts' },
+    ...['screens', 'realtime'].map((name) => ({
+      name: `bench-${name}`,
+      testDir: 'bench/browser',
+      testMatch: `${name}.ts`,
+      timeout: 900_000,
+      workers: 1,
+    })),
     ...[SMALL_PHONE, STANDARD_PHONE].map((viewport) => ({
       name: `screenshots-${viewport.width}x${viewport.height}`,
       testDir: 'e2e/screenshots',

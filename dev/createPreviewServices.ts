@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
+import packageJson from '../package.json';
 import { createPreviewClock, createPreviewTimer } from './standIns/previewClock';
 import { createPreviewFileSharing } from './standIns/previewFileSharing';
 import { createPreviewTrackFiles } from './standIns/previewTrackFiles';
-import packageJson from '../package.json';
 import type { Services } from '../src/services';
 import { createAppStateMonitor } from '../src/services/appState';
 import { createAudioOutput } from '../src/services/audio';

@@ -8,9 +8,9 @@ import type { Draft } from '../src/domain/draft';
 import type { Target } from '../src/domain/target';
 import type { Services } from '../src/services';
 import type { WatchStatus } from '../src/services/watchLink';
-import { buildStoredState, type StoredStateOptions } from '../test/support/builders';
 import { encodeStoredState, FakeStorage } from '../test/fakes/FakeStorage';
 import { FakeWatchLink } from '../test/fakes/FakeWatchLink';
+import { buildStoredState, type StoredStateOptions } from '../test/support/builders';
 
 const TARGET: Target = { protocolId: 'linear', level: 10, shuttle: 2 };
 const EVENT_DELAY_MS = 4000;

@@ -58,7 +58,7 @@ test('a personal best', async ({ app, captureScreen }) => {
 
 test('a completed NCF test', async ({ app, captureScreen }) => {
   await app.openScenario('ncf-extremes');
-  await app.expectText('NCF speeds');
+  await app.expectText('NCF');
   await captureScreen('home-ncf');
   await app.pressButton('Start Bleep Test');
   await captureScreen('countdown-ncf');

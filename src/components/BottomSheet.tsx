@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardEvents } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -26,6 +26,16 @@ export function BottomSheet({
   children,
 }: Props) {
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  // On a small phone, the keyboard leaves room only for the field and the buttons.
+  useEffect(() => {
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () =>
+      scrollViewRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
+
   return (
     <Modal
       transparent
@@ -43,6 +53,7 @@ export function BottomSheet({
         />
         <Animated.View entering={FadeInDown.duration(200)} style={styles.sheet}>
           <ScrollView
+            ref={scrollViewRef}
             bounces={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.sm }]}

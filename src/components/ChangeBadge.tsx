@@ -7,7 +7,7 @@ interface Props {
 }
 
 export function ChangeBadge({ change, formatValue = formatTenths }: Props) {
-  if (change === 0) return <Badge text="No change" />;
+  if (change === 0) return <Badge text="Same" accessibilityLabel="No change" />;
   const text = formatValue(Math.abs(change));
   return change > 0 ? (
     <Badge text={text} icon="arrow-up" variant="positive" accessibilityLabel={`Up ${text}`} />

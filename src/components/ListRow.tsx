@@ -34,7 +34,7 @@ export function ListRow(props: ListRowProps) {
               {value}
             </AppText>
           )}
-          {children}
+          {children && <View style={styles.control}>{children}</View>}
         </Row>
         {description && (
           <AppText variant="caption" color="textMuted">
@@ -57,4 +57,5 @@ const styles = StyleSheet.create({
   },
   twoLineRow: { paddingVertical: spacing.sm },
   content: { flex: 1 },
+  control: { flexGrow: 1 },
 });

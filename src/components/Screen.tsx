@@ -1,7 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactNode, useContext, useState } from 'react';
+import { type ReactNode, useContext, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MaxFontScaleContext } from './AppText';
@@ -15,18 +19,23 @@ interface Props {
   header?: ReactNode;
   /** The main actions, which stay at the bottom and rise with the keyboard. */
   footer?: ReactNode;
+  /** Reveals content that appears at the end, such as the error under the last field. */
+  shouldScrollToEnd?: boolean;
 }
 
-export function Screen({ children, header, footer }: Props) {
+export function Screen({ children, header, footer, shouldScrollToEnd }: Props) {
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       {header}
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
+        onContentSizeChange={() => shouldScrollToEnd && scrollViewRef.current?.scrollToEnd()}
         bottomOffset={footerHeight + FIELD_CLEARANCE}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

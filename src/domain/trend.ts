@@ -16,7 +16,7 @@ const TICK_STEPS: Record<TrendMetric, number[]> = {
   distanceM: [20, 50, 100, 200, 500, 1000, 2000],
 };
 const MAX_VALUE_INTERVALS = 3.5;
-const TIME_TICK_COUNT = 4;
+const TIME_TICK_COUNT = 3;
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
+import { Badge } from '../components/Badge';
 import { Button } from '../components/Button';
-import { ProtocolBadge } from '../components/ProtocolBadge';
 import { AudioInterruptionBanner } from '../components/run/AudioInterruptionBanner';
 import { CountdownDigit } from '../components/run/CountdownDigit';
 import { FixedScreen } from '../components/run/FixedScreen';
@@ -53,7 +53,7 @@ export function CountdownScreen() {
       />
       {run.isAudioInterrupted && <AudioInterruptionBanner />}
       <View style={styles.content}>
-        {plan.mode === 'test' && <ProtocolBadge protocolId={plan.protocolId} />}
+        {plan.mode === 'test' && plan.protocolId === 'ncf' && <Badge text="NCF speeds" />}
         <AppText role="heading" variant="title">
           Get to the line
         </AppText>

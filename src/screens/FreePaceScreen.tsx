@@ -26,6 +26,7 @@ export function FreePaceScreen() {
   return (
     <Screen
       header={<ScreenHeader title="Free Pace" onBack={closeScreen} />}
+      shouldScrollToEnd={Boolean(form.legMetresFieldProps.error ?? form.legCountFieldProps.error)}
       footer={<Button label="Start" variant="secondary" icon="play" onPress={form.submitForm} />}
     >
       <IntervalCard intervalSec={form.intervalSec} onChange={form.changeInterval} />

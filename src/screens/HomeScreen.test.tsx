@@ -42,7 +42,7 @@ it('says when the target belongs to the other protocol', async () => {
 
 it('labels NCF when it is selected', async () => {
   await renderApp({ settings: { protocolId: 'ncf' } });
-  expect(screen.getByText('NCF speeds')).toBeOnTheScreen();
+  expect(screen.getByText('NCF')).toBeOnTheScreen();
 });
 
 it('starts one run for a double tap', async () => {

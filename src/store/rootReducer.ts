@@ -1,12 +1,12 @@
 import { combineSlices } from '@reduxjs/toolkit';
 
 import { draftSlice } from './slices/draftSlice';
+import { failedWriteKeysSlice } from './slices/failedWriteKeysSlice';
 import { profileSlice } from './slices/profileSlice';
+import { readStatusesSlice } from './slices/readStatusesSlice';
 import { resultsSlice } from './slices/resultsSlice';
 import { runSlice } from './slices/runSlice';
 import { settingsSlice } from './slices/settingsSlice';
-import { readStatusesSlice } from './slices/readStatusesSlice';
-import { failedWriteKeysSlice } from './slices/failedWriteKeysSlice';
 import { watchSlice } from './slices/watchSlice';
 
 export const rootReducer = combineSlices(

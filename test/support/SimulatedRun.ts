@@ -42,9 +42,13 @@ export class SimulatedRun {
     return this;
   }
 
+  async waitForFirstUpdate(): Promise<void> {
+    while (!this.lastUpdate) await this.services.clock.advanceTime(10);
+  }
+
   async advanceToOffset(offsetMs: number): Promise<void> {
     const { clock } = this.services;
-    while (!this.lastUpdate) await clock.advanceTime(100);
+    await this.waitForFirstUpdate();
     await clock.advanceTime(this.monoStartMs + offsetMs - clock.getMonotonicTimeMs());
   }
 

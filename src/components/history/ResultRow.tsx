@@ -55,12 +55,14 @@ export function ResultRow({ result, isPersonalBest, isFirst, isLast, onPress }: 
         <View style={styles.details}>
           <Row>
             <AppText variant="captionStrong">{formatDate(result.startedAt)}</AppText>
-            {isPersonalBest && <Icon name="trophy" color="highlight" size={16} />}
             {result.source === 'watch' && <Badge icon="watch-outline" text="watch" isSmall />}
           </Row>
-          <AppText variant="small" color="textMuted" numberOfLines={1}>
-            {result.note.trim() ? `${distance} · ${result.note}` : distance}
-          </AppText>
+          <View style={styles.summary}>
+            {isPersonalBest && <Icon name="trophy" color="highlight" size={14} />}
+            <AppText variant="small" color="textMuted" numberOfLines={1} style={styles.summaryText}>
+              {result.note.trim() ? `${distance} · ${result.note}` : distance}
+            </AppText>
+          </View>
         </View>
         <AppText variant="figure">{formatTenths(result.vo2max)}</AppText>
         <Icon name="chevron-forward" size={16} />
@@ -77,4 +79,6 @@ const styles = StyleSheet.create({
   divider: { borderTopWidth: 1, borderTopColor: colors.border },
   score: { minWidth: 62 },
   details: { flex: 1, gap: 2 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  summaryText: { flex: 1 },
 });

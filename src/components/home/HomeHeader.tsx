@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import type { ProtocolId } from '../../domain/protocol';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
+import { Badge } from '../Badge';
 import { IconButton } from '../IconButton';
 import { Logo } from '../Logo';
-import { ProtocolBadge } from '../ProtocolBadge';
 import { Row } from '../Row';
 
 interface Props {
@@ -22,7 +22,7 @@ export function HomeHeader({ protocolId, onOpenGuide }: Props) {
           <AppText role="heading" variant="heading">
             Turnline
           </AppText>
-          <ProtocolBadge protocolId={protocolId} />
+          {protocolId === 'ncf' && <Badge text="NCF" accessibilityLabel="NCF speeds" />}
         </Row>
       </View>
       <IconButton icon="help-circle-outline" label="Guide" onPress={onOpenGuide} />

@@ -7,8 +7,8 @@ import {
   type StoredState,
 } from '../../domain/storedState';
 import type { RootState } from '../rootReducer';
-import { addMissingResults } from '../slices/resultsSlice';
 import { isLoadedStatus } from '../slices/readStatusesSlice';
+import { addMissingResults } from '../slices/resultsSlice';
 
 export type ReadOutcomes = { [Key in StorageKey]: ReadOutcome<Key> };
 
