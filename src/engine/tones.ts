@@ -31,6 +31,7 @@ const NOTES: Record<CueType, Note[]> = {
 /** Overtones keep a note audible over footsteps and echo. */
 const HARMONIC_GAINS = [1, 0.25, 0.1];
 const PEAK_AMPLITUDE = 0.95 * 32_767;
+const WAVETABLE_SIZE = 2048;
 const ATTACK_MS = 3;
 const RELEASE_MS = 45;
 
@@ -42,19 +43,31 @@ export function getToneDurationMs(cueType: CueType): number {
   return Math.max(...NOTES[cueType].map(({ startMs, durationMs }) => startMs + durationMs));
 }
 
-function synthesizeNote({ frequencyHz, durationMs }: Note): number[] {
-  const samples = Array.from({ length: getSampleCount(durationMs) }, (_, sampleIndex) => {
-    const timeMs = (sampleIndex * 1000) / SAMPLE_RATE_HZ;
-    const phase = (2 * Math.PI * frequencyHz * timeMs) / 1000;
-    const waveform = HARMONIC_GAINS.reduce(
+/** Computes one cycle at `PEAK_AMPLITUDE`, so that a note needs no trigonometry. */
+function createWavetable(): number[] {
+  const cycle = Array.from({ length: WAVETABLE_SIZE }, (_, tableIndex) => {
+    const phase = (2 * Math.PI * tableIndex) / WAVETABLE_SIZE;
+    return HARMONIC_GAINS.reduce(
       (sum, gain, index) => sum + gain * Math.sin((index + 1) * phase),
       0,
     );
-    // Ramping both ends to zero prevents a click.
-    return waveform * Math.min(1, timeMs / ATTACK_MS, (durationMs - timeMs) / RELEASE_MS);
   });
-  const peak = samples.reduce((max, sample) => Math.max(max, Math.abs(sample)), 0);
-  return samples.map((sample) => Math.round((sample / peak) * PEAK_AMPLITUDE));
+  const peak = Math.max(...cycle);
+  return cycle.map((value) => (value / peak) * PEAK_AMPLITUDE);
+}
+
+const wavetable = createWavetable();
+
+function synthesizeNote({ frequencyHz, durationMs }: Note): Int16Array {
+  const samples = new Int16Array(getSampleCount(durationMs));
+  for (let sampleIndex = 0; sampleIndex < samples.length; sampleIndex += 1) {
+    const timeMs = (sampleIndex * 1000) / SAMPLE_RATE_HZ;
+    const tableIndex = Math.round((timeMs / 1000) * frequencyHz * WAVETABLE_SIZE) % WAVETABLE_SIZE;
+    // Ramping both ends to zero prevents a click.
+    const envelope = Math.min(1, timeMs / ATTACK_MS, (durationMs - timeMs) / RELEASE_MS);
+    samples[sampleIndex] = Math.round((wavetable[tableIndex] ?? 0) * envelope);
+  }
+  return samples;
 }
 
 function synthesizeTone(cueType: CueType): Int16Array {
