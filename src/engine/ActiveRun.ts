@@ -22,7 +22,7 @@ export interface RunUpdate {
 }
 
 export interface RunListener {
-  /** Called when the whole second, the leg or the audio status changes. */
+  /** Called when the whole second, the leg, the audio status or the app state changes. */
   onUpdate(update: RunUpdate): void;
   onFinish(): void;
 }
@@ -50,7 +50,11 @@ export class ActiveRun {
   start(): void {
     const { appState, keepAwake, logger } = this.services;
     void runIsolated(logger, 'keepAwake.acquire', () => keepAwake.acquire());
-    this.unsubscribeFromAppState = appState.onChange(this.advanceRun);
+    this.unsubscribeFromAppState = appState.onChange(() => {
+      // Forces an update, so that the screen resumes from the exact elapsed time.
+      this.lastUpdateKey = '';
+      this.advanceRun();
+    });
     this.feedback.prepareSpeech();
     void this.playback.start();
     this.advanceRun();

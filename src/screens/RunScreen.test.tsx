@@ -35,6 +35,14 @@ it('shows a banner when the audio fails', async () => {
   expect(screen.getByText("Sound isn't playing")).toBeOnTheScreen();
 });
 
+it('requests no animation frames in the background', async () => {
+  await actAndSettle(() => app.services.appState.setVisibility('background'));
+  await actAndSettle(() => jest.advanceTimersByTime(2000));
+  const requestFrame = jest.spyOn(globalThis, 'requestAnimationFrame');
+  await actAndSettle(() => jest.advanceTimersByTime(1000));
+  expect(requestFrame).not.toHaveBeenCalled();
+});
+
 it('ignores Back', async () => {
   await pressSystemBack();
   expect(getButton('Stop')).toBeOnTheScreen();

@@ -22,15 +22,15 @@ export function RunScreen() {
   useRunStepScreen();
   if (!run) return null;
 
-  const { plan, schedule, elapsedMs } = run;
-  const progress = getRunProgress(schedule, elapsedMs);
+  const { plan, schedule, elapsedMs, isInBackground } = run;
+  const timingProps = { progress: getRunProgress(schedule, elapsedMs), elapsedMs, isInBackground };
   return (
     <FixedScreen>
       {run.isAudioInterrupted && <AudioInterruptionBanner />}
       {plan.mode === 'test' ? (
-        <TestDashboard plan={plan} progress={progress} elapsedMs={elapsedMs} />
+        <TestDashboard plan={plan} {...timingProps} />
       ) : (
-        <PaceDashboard plan={plan} progress={progress} elapsedMs={elapsedMs} />
+        <PaceDashboard plan={plan} {...timingProps} />
       )}
       <HoldToStopButton onStop={handleStop} />
     </FixedScreen>

@@ -1,4 +1,5 @@
 import { RunDial } from './RunDial';
+import type { RunTimingProps } from './SweepingRing';
 import {
   formatCount,
   formatDuration,
@@ -6,7 +7,6 @@ import {
   formatPace,
   formatTenths,
 } from '../../domain/format';
-import type { RunProgress } from '../../domain/progress';
 import type { PacePlan } from '../../domain/runPlan';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
@@ -14,13 +14,12 @@ import { Label } from '../Label';
 import { Row } from '../Row';
 import { StatRow } from '../StatRow';
 
-interface Props {
+interface Props extends RunTimingProps {
   plan: PacePlan;
-  progress: RunProgress;
-  elapsedMs: number;
 }
 
-export function PaceDashboard({ plan, progress, elapsedMs }: Props) {
+export function PaceDashboard({ plan, ...timingProps }: Props) {
+  const { progress, elapsedMs } = timingProps;
   const { completedLegs } = progress;
   return (
     <>
@@ -33,8 +32,7 @@ export function PaceDashboard({ plan, progress, elapsedMs }: Props) {
         value={formatInteger(completedLegs)}
         valueInWords={`${formatCount(completedLegs, 'leg')} done`}
         accent="secondary"
-        progress={progress}
-        elapsedMs={elapsedMs}
+        {...timingProps}
       >
         <AppText color="textMuted">
           {plan.legCount === null ? 'Unlimited' : `of ${formatInteger(plan.legCount)}`}

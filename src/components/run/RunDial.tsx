@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
-import { SweepingRing } from './SweepingRing';
-import type { RunProgress } from '../../domain/progress';
+import { type RunTimingProps, SweepingRing } from './SweepingRing';
 import { type AccentName, DISPLAY_LINE_HEIGHT_RATIO } from '../../theme';
 import { AppText } from '../AppText';
 import { Label } from '../Label';
@@ -11,13 +10,11 @@ const INITIAL_SIZE = 280;
 /** A smaller dial has no room for the label. */
 const MIN_LABELLED_SIZE = 220;
 
-interface Props {
+interface Props extends RunTimingProps {
   label: string;
   value: string;
   valueInWords: string;
   accent: AccentName;
-  progress: RunProgress;
-  elapsedMs: number;
   /** Shown beneath the value. */
   children: ReactNode;
 }

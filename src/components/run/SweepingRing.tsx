@@ -9,23 +9,29 @@ import { type AccentName, colors } from '../../theme';
 
 const STROKE_WIDTH_RATIO = 0.055;
 
-interface Props {
-  size: number;
-  accent: AccentName;
+export interface RunTimingProps {
   progress: RunProgress;
   elapsedMs: number;
+  isInBackground: boolean;
+}
+
+interface Props extends RunTimingProps {
+  size: number;
+  accent: AccentName;
 }
 
 /** The library renders every frame in JavaScript, so the ring has no children to re-render. */
-export function SweepingRing({ size, accent, progress, elapsedMs }: Props) {
+export function SweepingRing({ size, accent, progress, elapsedMs, isInBackground }: Props) {
   const { currentLeg, currentLegStartMs, currentLegEndMs } = progress;
   const ringRef = useRef<AnimatedCircularProgress>(null);
 
   const startSweep = useEffectEvent(() => {
-    const fraction = (elapsedMs - currentLegStartMs) / (currentLegEndMs - currentLegStartMs);
-    ringRef.current?.reAnimate(fraction * 100, 100, currentLegEndMs - elapsedMs, Easing.linear);
+    const percent = (100 * (elapsedMs - currentLegStartMs)) / (currentLegEndMs - currentLegStartMs);
+    // On a locked iPhone, animation frames become zero-delay timers that occupy the processor.
+    if (isInBackground) ringRef.current?.reAnimate(percent, percent, 1);
+    else ringRef.current?.reAnimate(percent, 100, currentLegEndMs - elapsedMs, Easing.linear);
   });
-  useEffect(() => startSweep(), [currentLeg]);
+  useEffect(() => startSweep(), [currentLeg, isInBackground]);
 
   const pulse = usePulse(currentLeg, 350);
   const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: 1 + 0.04 * pulse.get() }] }));

@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { LevelFlash } from './LevelFlash';
 import { RunDial } from './RunDial';
 import { ShuttleDots } from './ShuttleDots';
+import type { RunTimingProps } from './SweepingRing';
 import {
   formatCount,
   formatDuration,
@@ -11,7 +12,6 @@ import {
   formatScoreInWords,
   formatTenths,
 } from '../../domain/format';
-import type { RunProgress } from '../../domain/progress';
 import { getLevel, getScore, LEVEL_TABLES, SHUTTLE_METRES } from '../../domain/protocol';
 import type { TestPlan } from '../../domain/runPlan';
 import { countShuttlesToTarget, type Target } from '../../domain/target';
@@ -23,13 +23,12 @@ import { LevelBars } from '../LevelBars';
 import { Row } from '../Row';
 import { StatRow } from '../StatRow';
 
-interface Props {
+interface Props extends RunTimingProps {
   plan: TestPlan;
-  progress: RunProgress;
-  elapsedMs: number;
 }
 
-export function TestDashboard({ plan: { protocolId, target }, progress, elapsedMs }: Props) {
+export function TestDashboard({ plan: { protocolId, target }, ...timingProps }: Props) {
+  const { progress, elapsedMs } = timingProps;
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const { completedLegs, currentLeg } = progress;
   const levels = LEVEL_TABLES[protocolId];
@@ -48,8 +47,7 @@ export function TestDashboard({ plan: { protocolId, target }, progress, elapsedM
         value={formatScore(score)}
         valueInWords={formatScoreInWords(score)}
         accent="primary"
-        progress={progress}
-        elapsedMs={elapsedMs}
+        {...timingProps}
       >
         <ShuttleDots shuttleCount={shuttles} currentShuttle={score.shuttle} />
         <AppText variant="caption" color="textMuted">

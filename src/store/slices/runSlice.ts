@@ -16,6 +16,7 @@ export interface RunState {
   monoStartMs: number | null;
   elapsedMs: number;
   isAudioInterrupted: boolean;
+  isInBackground: boolean;
   wasLocked: boolean;
 }
 
@@ -32,6 +33,7 @@ export const runSlice = createSlice({
       monoStartMs: null,
       elapsedMs: -payload.schedule.countdownSec * 1000,
       isAudioInterrupted: false,
+      isInBackground: false,
       wasLocked: false,
     }),
     runUpdated: (state, { payload: update }: PayloadAction<RunUpdate>): RunState | null =>
@@ -43,7 +45,9 @@ export const runSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(visibilityChanged, (state, { payload: visibility }) => {
-        if (state && visibility === 'background') state.wasLocked = true;
+        if (!state) return;
+        state.isInBackground = visibility === 'background';
+        state.wasLocked ||= state.isInBackground;
       })
       .addMatcher(isAnyOf(resultSaved, resultDiscarded), (state, { payload: result }) =>
         state?.id === result.id ? null : state,
