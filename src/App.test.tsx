@@ -42,6 +42,15 @@ describe('a storage fault', () => {
     expect(screen.getByText('47.6')).toBeOnTheScreen();
   });
 
+  it('warns that a result is only in memory when no key can be read', async () => {
+    const app = await renderApp({}, ({ storage }) => {
+      storage.beforeOperation = () => Promise.reject(new Error('I/O error'));
+    });
+    await app.runTest(20_000);
+    await pressButton('Save');
+    expect(screen.getByText(/will be lost if Turnline closes/)).toBeOnTheScreen();
+  });
+
   it('reports corrupt data until the banner is dismissed', async () => {
     await renderApp({}, ({ storage }) => storage.entries.set('results', '{'));
     expect(screen.getByText('Your results had damaged data')).toBeOnTheScreen();
@@ -54,6 +63,24 @@ describe('a storage fault', () => {
     await renderApp({ results }, ({ storage }) => storage.suspendOperations());
     await actAndSettle(() => jest.advanceTimersByTime(10_000));
     expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  });
+});
+
+describe('when Android recreates the root view', () => {
+  it('returns to the run in progress', async () => {
+    const app = await renderApp();
+    await app.startRun();
+    await app.remountRootView();
+    await app.advanceTime(10_000);
+    expect(screen.getByText('1-2')).toBeOnTheScreen();
+  });
+
+  it('still shows an outstanding failed write', async () => {
+    const app = await renderApp({}, ({ storage }) => storage.failingWriteKeys.add('results'));
+    await app.runTest(20_000);
+    await pressButton('Save');
+    await app.remountRootView();
+    expect(screen.getByText("Your results couldn't be saved")).toBeOnTheScreen();
   });
 });
 

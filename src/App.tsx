@@ -28,7 +28,7 @@ export function createApp(services: Services) {
         <Provider store={store}>
           <GestureHandlerRootView style={styles.root}>
             <SafeAreaProvider>
-              <KeyboardProvider>
+              <KeyboardProvider preload={false}>
                 <StatusBar style="light" />
                 <ToastHost>
                   <AppContent />

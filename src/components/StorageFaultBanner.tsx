@@ -22,6 +22,10 @@ const FAULT_TEXT: Record<StorageFault['type'], { predicate: string; message: str
     predicate: 'had damaged data',
     message: 'Turnline loaded what it could, and kept a copy of the original on this phone.',
   },
+  onlyInMemory: {
+    predicate: "can't be read or saved",
+    message: 'Your new test will be lost if Turnline closes. Try again, or export it in Settings.',
+  },
   writeFailed: {
     predicate: "couldn't be saved",
     message: 'Keep Turnline open, free up some space on your phone and try again.',

@@ -10,7 +10,8 @@ export function useShowToast(): (message: string) => void {
   return useCallback(
     (message) => {
       const messages = visibleMessages.current;
-      if (messages.has(message)) return;
+      // The library's context is an empty object until its provider has mounted.
+      if (!('show' in toast) || messages.has(message)) return;
       messages.add(message);
       toast.show(message, { onClose: () => messages.delete(message) });
       AccessibilityInfo.announceForAccessibility(message);

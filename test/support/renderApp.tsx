@@ -23,13 +23,22 @@ export async function actAndSettle(action: () => unknown = () => {}): Promise<vo
 
 /** The whole app, with its real screens, store and engine, on fake services. */
 export class RenderedApp {
+  private rootElement = (<></>);
+
   constructor(public services: FakeServices) {}
 
   async launchApp(): Promise<this> {
     const App = createApp(this.services);
-    render(<App />);
+    this.rootElement = <App />;
+    render(this.rootElement);
     await actAndSettle();
     return this;
+  }
+
+  async remountRootView(): Promise<void> {
+    screen.unmount();
+    render(this.rootElement);
+    await actAndSettle();
   }
 
   async killAndRelaunch(): Promise<void> {

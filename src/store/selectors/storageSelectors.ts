@@ -5,7 +5,7 @@ import type { RootState } from '../rootReducer';
 import { isLoadedStatus } from '../slices/readStatusesSlice';
 
 export interface StorageFault {
-  type: 'rejected' | 'newerVersion' | 'corrupt' | 'writeFailed';
+  type: 'rejected' | 'newerVersion' | 'corrupt' | 'writeFailed' | 'onlyInMemory';
   key: StorageKey;
 }
 
@@ -28,10 +28,21 @@ export function selectNeedsOnboarding(state: RootState): boolean {
   return selectIsKeyLoaded(state, 'profile') && state.profile.updatedAt === null;
 }
 
+/** While the results are unread, a saved result depends on its draft being writable. */
+function selectIsResultOnlyInMemory(state: RootState): boolean {
+  const isWritable = selectIsKeyLoaded(state, 'results') || selectIsKeyLoaded(state, 'draft');
+  return !isWritable && state.draft.drafts.length > 0;
+}
+
 /** Selects the fault that matters most to the user. */
 export const selectStorageFault = createSelector(
-  [(state: RootState) => state.readStatuses, (state: RootState) => state.failedWriteKeys],
-  (readStatuses, failedWriteKeys): StorageFault | null => {
+  [
+    (state: RootState) => state.readStatuses,
+    (state: RootState) => state.failedWriteKeys,
+    selectIsResultOnlyInMemory,
+  ],
+  (readStatuses, failedWriteKeys, isResultOnlyInMemory): StorageFault | null => {
+    if (isResultOnlyInMemory) return { type: 'onlyInMemory', key: 'results' };
     for (const key of KEYS_BY_IMPORTANCE) {
       const status = readStatuses[key];
       if (failedWriteKeys.includes(key)) return { type: 'writeFailed', key };
