@@ -53,6 +53,15 @@ describe('a whole test', () => {
     expect(run.getMaxErrorMs(tones)).toBeLessThanOrEqual(25);
   });
 
+  it('is within 25 ms of the clock again 1.5 s after a 35 ms underrun', async () => {
+    const run = new SimulatedRun().startRun();
+    await run.advanceToOffset(20_000);
+    run.services.audio.players.forEach((player) => player.simulateUnderrun(35));
+    await run.advanceToOffset(21_500);
+
+    expect(Math.abs(getDriftMs(run))).toBeLessThanOrEqual(25);
+  });
+
   it('skips the haptics of cues whose offsetMs passed while JavaScript was stalled', async () => {
     const run = new SimulatedRun().startRun();
     await run.advanceToOffset(10_000);

@@ -34,9 +34,11 @@ it('never seeks backward', () => {
 
 it.each([
   [-41, 1.08],
+  [-21, 1.02],
   [-13, 1.002],
   [2, 1],
   [13, 0.998],
+  [21, 0.98],
   [41, 0.92],
 ])('corrects driftMs %d with rate %d', (driftMs, rate) => {
   expect(selectForDrift(driftMs)).toEqual({ type: 'rate', rate });

@@ -3,10 +3,12 @@ const SEEK_THRESHOLD_MS = 250;
 /** A seek has its own latency, so unspaced seeks would trigger each other. */
 const MIN_SEEK_INTERVAL_MS = 3000;
 const SEEK_LEAD_MS = 100;
-const COARSE_THRESHOLD_MS = 40;
-const COARSE_RATE_CHANGE = 0.08;
-const FINE_THRESHOLD_MS = 12;
-const FINE_RATE_CHANGE = 0.002;
+/** Largest first. A rate change takes effect late, so a small drift needs a small change. */
+const RATE_BANDS = [
+  { thresholdMs: 40, rateChange: 0.08 },
+  { thresholdMs: 20, rateChange: 0.02 },
+  { thresholdMs: 12, rateChange: 0.002 },
+];
 const SETTLED_THRESHOLD_MS = 2;
 
 export interface PlaybackObservation {
@@ -37,12 +39,7 @@ export function selectPlaybackCorrection(observation: PlaybackObservation): Play
   }
 
   const errorMs = Math.abs(driftMs);
-  const direction = -Math.sign(driftMs);
-  if (errorMs > COARSE_THRESHOLD_MS) {
-    return { type: 'rate', rate: 1 + direction * COARSE_RATE_CHANGE };
-  }
-  if (errorMs > FINE_THRESHOLD_MS) {
-    return { type: 'rate', rate: 1 + direction * FINE_RATE_CHANGE };
-  }
+  const band = RATE_BANDS.find(({ thresholdMs }) => errorMs > thresholdMs);
+  if (band) return { type: 'rate', rate: 1 - Math.sign(driftMs) * band.rateChange };
   return errorMs <= SETTLED_THRESHOLD_MS ? { type: 'rate', rate: 1 } : { type: 'none' };
 }

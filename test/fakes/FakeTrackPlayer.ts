@@ -71,6 +71,12 @@ export class FakeTrackPlayer implements TrackPlayer {
     this.output.players.delete(this);
   }
 
+  /** Holds the position for `durationMs`, as an empty audio buffer does. */
+  simulateUnderrun(durationMs: number): void {
+    this.updatePosition();
+    this.positionTimeMs += durationMs;
+  }
+
   /** Pauses as the system does, with one last event. */
   interruptPlayback(error: string | null = null): void {
     this.updatePosition();
