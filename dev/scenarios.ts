@@ -95,6 +95,11 @@ export const SCENARIOS: Record<string, (services: Services) => Partial<Services>
       setTimeout(() => storage.failingReadKeys.clear(), EVENT_DELAY_MS);
     }),
   }),
+  'storage-failure': () => ({
+    storage: createSeasonStorage((storage) => {
+      storage.beforeOperation = () => Promise.reject(new Error('Scenario fault'));
+    }),
+  }),
   'slow-read': () => ({
     storage: createSeasonStorage((storage) => setTimeout(storage.suspendOperations(), 8000)),
   }),

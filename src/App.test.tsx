@@ -84,14 +84,31 @@ describe('when Android recreates the root view', () => {
   });
 });
 
-it('returns to Home from a render error', async () => {
-  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-  await renderApp({ results }, (services) => Object.assign(services, { appVersion: {} }));
-  await openTab('Settings');
-  await pressButton('Back to Home');
+describe('a render error', () => {
+  // React logs every error that a boundary catches.
+  beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
+  afterEach(() => console.error.mockRestore());
 
-  expect(screen.getByText('47.6')).toBeOnTheScreen();
-  consoleError.mockRestore();
+  it('lets a run in progress be stopped with its score', async () => {
+    const app = await renderApp();
+    await app.startRun();
+    const toFixed = jest.spyOn(Number.prototype, 'toFixed').mockImplementation(() => {
+      throw new Error('Render fault');
+    });
+    await app.advanceTime(20_000);
+    toFixed.mockRestore();
+
+    await pressButton('Stop the run');
+    expect(screen.getByText('Level 1, shuttle 2')).toBeOnTheScreen();
+  });
+
+  it('offers a way back to Home', async () => {
+    await renderApp({ results }, (services) => Object.assign(services, { appVersion: {} }));
+    await openTab('Settings');
+    await pressButton('Back to Home');
+
+    expect(screen.getByText('47.6')).toBeOnTheScreen();
+  });
 });
 
 describe('a widget tap', () => {

@@ -45,3 +45,20 @@ test('a render error', async ({ app, captureScreen }) => {
   await app.openTab('Settings');
   await captureScreen('fault-render-error');
 });
+
+test('a render error during a run', async ({ app, page, captureScreen }) => {
+  await app.openScenario('no-results');
+  await app.startTest();
+  // Run formats the elapsed time with padStart on every render.
+  await page.evaluate('delete String.prototype.padStart');
+  await captureScreen('fault-render-error-run', 1500);
+});
+
+test('a result that exists only in memory', async ({ app, captureScreen }) => {
+  await app.openScenario('storage-failure');
+  await app.startTest();
+  await app.skipTime(400_000);
+  await app.holdStop();
+  await app.pressButton('Save');
+  await captureScreen('fault-only-in-memory');
+});

@@ -7,7 +7,7 @@ import { colors, LIMITED_FONT_SCALE, spacing } from '../theme';
 /** A longer value, such as 1:00:00, needs smaller type to fit a third of a narrow phone. */
 const MAX_LARGE_VALUE_LENGTH = 5;
 
-export interface Stat {
+interface Stat {
   value: string;
   label: string;
 }
@@ -31,7 +31,8 @@ export function StatRow({ stats }: Props) {
             <AppText
               variant={hasLongValue ? 'figure' : 'heading'}
               numberOfLines={1}
-              adjustsFontSizeToFit
+              adjustsFontSizeToFit={hasLongValue}
+              maxFontSizeMultiplier={1}
             >
               {value}
             </AppText>

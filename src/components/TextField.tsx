@@ -9,6 +9,7 @@ import {
   radius,
   spacing,
   type TextVariantName,
+  TOUCH_TARGET_SIZE,
   typography,
 } from '../theme';
 
@@ -88,10 +89,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   singleLineField: { flexDirection: 'row', alignItems: 'center' },
-  multilineField: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  multilineField: { paddingBottom: spacing.xs },
   input: { padding: 0, color: colors.text },
   singleLineInput: { flex: 1, minWidth: 0, minHeight: 56 },
-  multilineInput: { minHeight: 48, textAlignVertical: 'top' },
+  multilineInput: {
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingTop: spacing.sm,
+    textAlignVertical: 'top',
+  },
   error: { flexDirection: 'row', gap: spacing.xxs },
   errorText: { flex: 1 },
 });

@@ -5,7 +5,7 @@ import { countUtf8Bytes, parseJson } from './json';
 import { type TestResult, testResultSchema } from './result';
 
 export const MAX_BACKUP_BYTES = 5_000_000;
-export const MAX_BACKUP_RESULTS = 2000;
+const MAX_BACKUP_RESULTS = 2000;
 export const BACKUP_TOO_LARGE_MESSAGE = 'This file is over 5 MB, the limit for a backup.';
 
 const BACKUP_FORMAT = 'turnline-backup';

@@ -1,5 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -11,6 +12,7 @@ import { ResultRow } from '../components/history/ResultRow';
 import { Screen } from '../components/Screen';
 import { StartWarningSheet } from '../components/StartWarningSheet';
 import { StorageFaultBanner } from '../components/StorageFaultBanner';
+import type { TestResult } from '../domain/result';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useRunStart } from '../hooks/useRunStart';
 import { useStorageFault } from '../hooks/useStorageFault';
@@ -42,9 +44,16 @@ function ResultList() {
   const results = useAppSelector(selectResultsNewestFirst);
   const personalBests = useAppSelector(selectPersonalBests);
 
+  const listRef = useRef<FlashListRef<TestResult>>(null);
+  useScrollToTop(listRef);
+  // Shows a newly saved result even if the list was left scrolled down.
+  const latestId = results[0]?.id;
+  useEffect(() => listRef.current?.scrollToTop(), [latestId]);
+
   return (
     <SafeAreaView edges={['top']} style={styles.screen}>
       <FlashList
+        ref={listRef}
         data={results}
         keyExtractor={(result) => result.id}
         contentContainerStyle={styles.listContent}

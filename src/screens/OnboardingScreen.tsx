@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
@@ -7,16 +7,17 @@ import { Logo } from '../components/Logo';
 import { ProfileForm } from '../components/ProfileForm';
 import { Row } from '../components/Row';
 import { Screen } from '../components/Screen';
+import { useIsCompactWindow } from '../components/useIsCompactWindow';
 import { EMPTY_PROFILE } from '../domain/profile';
 import { useAppDispatch } from '../hooks/useAppStore';
 import { useProfileForm } from '../hooks/useProfileForm';
 import { saveProfile } from '../store/thunks/dataThunks';
-import { COMPACT_WINDOW_HEIGHT, spacing } from '../theme';
+import { spacing } from '../theme';
 
 export function OnboardingScreen() {
   const dispatch = useAppDispatch();
   const { formProps, submitForm } = useProfileForm();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompactWindow();
   const headlineVariant = isCompact ? 'title' : 'headline';
 
   return (

@@ -5,5 +5,3 @@ export const SCREEN_MARGIN = spacing.lg;
 export const TOUCH_TARGET_SIZE = 48;
 export const PRESSED_OPACITY = 0.65;
 export const DISABLED_OPACITY = 0.4;
-/** Windows below this height get tighter layouts. */
-export const COMPACT_WINDOW_HEIGHT = 700;

@@ -9,12 +9,15 @@ import {
 } from '../../domain/format';
 import type { TestResult } from '../../domain/result';
 import { colors, radius, spacing } from '../../theme';
-import { AppText } from '../AppText';
+import { AppText, MaxFontScaleContext } from '../AppText';
 import { Badge } from '../Badge';
 import { Icon } from '../Icon';
 import { Label } from '../Label';
 import { Row } from '../Row';
 import { Touchable } from '../Touchable';
+
+/** The largest text at which a date fits between the two figures on a narrow phone. */
+const MAX_DETAILS_FONT_SCALE = 1.5;
 
 interface Props {
   result: TestResult;
@@ -52,18 +55,25 @@ export function ResultRow({ result, isPersonalBest, isFirst, isLast, onPress }: 
           </AppText>
           {result.protocolId === 'ncf' && <Label text="NCF" />}
         </View>
-        <View style={styles.details}>
-          <Row>
-            <AppText variant="captionStrong">{formatDate(result.startedAt)}</AppText>
-            {result.source === 'watch' && <Badge icon="watch-outline" text="watch" isSmall />}
-          </Row>
-          <View style={styles.summary}>
-            {isPersonalBest && <Icon name="trophy" color="highlight" size={14} />}
-            <AppText variant="small" color="textMuted" numberOfLines={1} style={styles.summaryText}>
-              {result.note.trim() ? `${distance} · ${result.note}` : distance}
-            </AppText>
+        <MaxFontScaleContext value={MAX_DETAILS_FONT_SCALE}>
+          <View style={styles.details}>
+            <Row>
+              <AppText variant="captionStrong">{formatDate(result.startedAt)}</AppText>
+              {result.source === 'watch' && <Badge icon="watch-outline" text="watch" isSmall />}
+            </Row>
+            <View style={styles.summary}>
+              {isPersonalBest && <Icon name="trophy" color="highlight" size={14} />}
+              <AppText
+                variant="small"
+                color="textMuted"
+                numberOfLines={1}
+                style={styles.summaryText}
+              >
+                {result.note.trim() ? `${distance} · ${result.note}` : distance}
+              </AppText>
+            </View>
           </View>
-        </View>
+        </MaxFontScaleContext>
         <AppText variant="figure">{formatTenths(result.vo2max)}</AppText>
         <Icon name="chevron-forward" size={16} />
       </Touchable>

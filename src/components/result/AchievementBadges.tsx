@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { countShuttles, LEVEL_TABLES } from '../../domain/protocol';
@@ -18,7 +19,7 @@ export function AchievementBadges({ result, personalBest }: Props) {
     <>
       {isComplete && <Badge icon="checkmark-circle" variant="positive" text="Test completed" />}
       {isBest && (
-        <Animated.View entering={ZoomIn.delay(200)}>
+        <Animated.View entering={ZoomIn.delay(200)} style={styles.animatedBadge}>
           <Badge
             icon="trophy"
             variant="highlightFilled"
@@ -29,3 +30,7 @@ export function AchievementBadges({ result, personalBest }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  animatedBadge: { maxWidth: '100%' },
+});

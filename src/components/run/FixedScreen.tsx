@@ -4,6 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { LIMITED_FONT_SCALE, SCREEN_MARGIN, spacing } from '../../theme';
 import { MaxFontScaleContext } from '../AppText';
+import { useIsCompactWindow } from '../useIsCompactWindow';
 
 interface Props {
   children: ReactNode;
@@ -11,9 +12,10 @@ interface Props {
 
 /** A screen that never scrolls, so that its controls are always where the runner expects. */
 export function FixedScreen({ children }: Props) {
+  const maxFontScale = useIsCompactWindow() ? 1 : LIMITED_FONT_SCALE;
   return (
     <SafeAreaView style={styles.screen}>
-      <MaxFontScaleContext value={LIMITED_FONT_SCALE}>{children}</MaxFontScaleContext>
+      <MaxFontScaleContext value={maxFontScale}>{children}</MaxFontScaleContext>
     </SafeAreaView>
   );
 }

@@ -1,5 +1,3 @@
-import { useWindowDimensions } from 'react-native';
-
 import { LevelFlash } from './LevelFlash';
 import { RunDial } from './RunDial';
 import { ShuttleDots } from './ShuttleDots';
@@ -15,13 +13,13 @@ import {
 import { getLevel, getScore, LEVEL_TABLES, SHUTTLE_METRES } from '../../domain/protocol';
 import type { TestPlan } from '../../domain/runPlan';
 import { countShuttlesToTarget, type Target } from '../../domain/target';
-import { COMPACT_WINDOW_HEIGHT } from '../../theme';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Label } from '../Label';
 import { LevelBars } from '../LevelBars';
 import { Row } from '../Row';
 import { StatRow } from '../StatRow';
+import { useIsCompactWindow } from '../useIsCompactWindow';
 
 interface Props extends RunTimingProps {
   plan: TestPlan;
@@ -29,7 +27,7 @@ interface Props extends RunTimingProps {
 
 export function TestDashboard({ plan: { protocolId, target }, ...timingProps }: Props) {
   const { progress, elapsedMs } = timingProps;
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompactWindow();
   const { completedLegs, currentLeg } = progress;
   const levels = LEVEL_TABLES[protocolId];
   const score = getScore(levels, currentLeg);

@@ -7,10 +7,8 @@ import { getTargetForProtocol } from '../../domain/target';
 import type { RootState } from '../rootReducer';
 import type { RunState } from '../slices/runSlice';
 
-export const RUN_STEPS = ['Countdown', 'Run', 'Result', 'EarlyStop', 'PaceSummary'] as const;
-
 /** A step between Start and the end of a run. Each is also the name of its route. */
-export type RunStep = (typeof RUN_STEPS)[number];
+export type RunStep = 'Countdown' | 'Run' | 'Result' | 'EarlyStop' | 'PaceSummary';
 
 export function selectRunWithStatus({ run }: RootState, status: RunState['status']) {
   return run?.status === status ? run : null;
