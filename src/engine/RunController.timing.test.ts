@@ -129,6 +129,11 @@ describe.each([3.5, 15])('a three-hour unlimited session at %d s', (intervalSec)
     expect(run.services.trackFiles.maxFileBytes).toBeLessThan(hourBytes * 1.01);
   });
 
+  it('holds at most an hour of cues', () => {
+    const [track] = run.services.trackFiles.tracksByUri.values();
+    expect(track.tones.length).toBeLessThanOrEqual(Math.ceil(3600 / intervalSec));
+  });
+
   it('plays no finish tone at the end of a track', () => {
     const toneTypes = run.services.audio.getPlayedTones().map(({ type }) => type);
     expect(new Set(toneTypes)).toEqual(new Set(['tick', 'start', 'bleep']));
