@@ -114,3 +114,13 @@ test('a long Free Pace session', async ({ app, captureScreen }) => {
   await app.holdStop();
   await captureScreen('pace-summary-stopped');
 });
+
+test('the widest Free Pace values', async ({ app, page, captureScreen }) => {
+  await app.openScenario('no-results');
+  await app.pressButton('Free Pace');
+  await app.getField('Leg distance').fill('400');
+  const slider = page.getByRole('slider');
+  const width = await slider.evaluate((element) => element.clientWidth);
+  await slider.click({ position: { x: width - 1, y: 24 } });
+  await captureScreen('pace-setup-widest');
+});

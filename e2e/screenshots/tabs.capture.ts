@@ -75,3 +75,24 @@ test('the guide', async ({ app, captureScreen }) => {
   await app.getText('THE LEVELS').scrollIntoViewIfNeeded();
   await captureScreen('guide-levels');
 });
+
+test('a first target', async ({ app, captureScreen }) => {
+  await app.openScenario('one-result');
+  await app.getButton(/^Set a target/).scrollIntoViewIfNeeded();
+  await captureScreen('home-no-target');
+  await app.pressButton(/^Set a target/);
+  await captureScreen('target-new');
+  await app.pressButton('Save');
+  await app.openTab('Settings');
+  await app.selectOption('NCF');
+  await app.openTab('Home');
+  await app.getButton(/^Target/).scrollIntoViewIfNeeded();
+  await captureScreen('home-target-other-protocol');
+});
+
+test('a sound played at volume 0', async ({ app, captureScreen }) => {
+  await app.openScenario('volume-muted');
+  await app.pressButton('Guide');
+  await app.pressButton(/^Bleep, /);
+  await captureScreen('guide-volume-toast');
+});

@@ -13,7 +13,7 @@ interface Props {
 }
 
 function getDescription({ target, personalBests, selectedProtocolId }: Props): string {
-  if (!target) return 'Training for an assessment? Aim for a score.';
+  if (!target) return 'Pick a score to aim for';
   if (target.protocolId === selectedProtocolId) return formatTargetGap(target, personalBests);
   return `Applies only at ${PROTOCOL_NAMES[target.protocolId]} speeds`;
 }
